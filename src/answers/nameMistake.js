@@ -1,7 +1,7 @@
 import { cliticFor } from '../conjugation/clitics.js';
 import { acceptedForms, listCells, regularCells } from '../conjugation/conjugate.js';
 import { paradigmOf } from '../conjugation/paradigm.js';
-import { pronounFor } from '../conjugation/pronouns.js';
+import { nameCell } from '../conjugation/pronouns.js';
 import { tenseById } from '../conjugation/tenses.js';
 import { withoutAccents } from './normalise.js';
 
@@ -31,8 +31,7 @@ export function nameOtherCell({ verb, tense, person }, answer, simplify = (form)
     .sort((a, b) => distance(a) - distance(b));
   if (!cell) return null;
   const form = cell.forms.find((candidate) => simplify(candidate) === simplify(answer));
-  const pronoun = pronounFor(verb, cell.tense, cell.person);
-  return `${form} is the ${tenseById(cell.tense).name}${pronoun && `, ${pronoun}`}.`;
+  return `${form} is the ${nameCell(verb, cell.tense, cell.person)}.`;
 }
 
 /** The forms that the verb would have with no clitic and the given auxiliary. */

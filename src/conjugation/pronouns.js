@@ -11,3 +11,7 @@ export function pronounFor(verb, tense, person) {
   const hasNoSubject = verb.subjects === 'impersonal' && person === 2;
   return (lead + (hasNoSubject ? '' : SUBJECTS[person])).trim();
 }
+
+/** "passato remoto, lui/lei", or just the tense where there is no pronoun. */
+export const nameCell = (verb, tense, person) =>
+  [tenseById(tense).name, pronounFor(verb, tense, person)].filter(Boolean).join(', ');

@@ -1,3 +1,5 @@
+import { bandsFor } from '../catalog/words.js';
+
 const verbLists = new WeakMap();
 
 /** All verbs in rank order. Read once, since search and the engine work on these records. */
@@ -44,13 +46,18 @@ export async function loadThemes({ content }) {
 export const loadPhrases = ({ content }, themeId) =>
   content.read((sql) => sql.all('SELECT * FROM phrases WHERE themeId = ? ORDER BY rank', themeId));
 
-/** Every word's id, in rank order. */
-export async function loadWordIds({ content }) {
-  const { ids } = await content.read((sql) =>
-    sql.one('SELECT json_group_array(id) AS ids FROM (SELECT id FROM words ORDER BY rank)'),
-  );
-  return JSON.parse(ids);
-}
+/** The bands of words, each with its first few as a preview. */
+export const loadBands = ({ content }) =>
+  content.read(async (sql) => {
+    const { count } = await sql.one('SELECT max(rank) AS count FROM words');
+    const bands = bandsFor(count);
+    const previews = await sql.all(
+      `SELECT (SELECT group_concat(italian, ', ') FROM words WHERE rank BETWEEN value AND value + 3)
+       AS preview FROM json_each(?) ORDER BY key`,
+      JSON.stringify(bands.map(({ first }) => first)),
+    );
+    return bands.map((band, index) => ({ ...band, ...previews[index] }));
+  });
 
 export const loadWords = ({ content }, { first, last }) =>
   content.read((sql) =>

@@ -3,6 +3,8 @@ import { KINDS } from '../study/cards.js';
 import { addDays } from '../study/days.js';
 import { masteredPercent } from '../study/mastery.js';
 import { calendar, CALENDAR_DAYS, currentStreak } from '../study/streak.js';
+import { loadLearnedIds } from './cards.js';
+import { loadThemes } from './content.js';
 import { readNewCardsLeft } from './queues.js';
 
 const COUNTS = ['cards', 'studied', 'learned', 'mastered', 'due'];
@@ -43,6 +45,7 @@ export const loadHome = ({ progress }, today) =>
       total.cards > total.studied && (await readNewCardsLeft(sql, addDays(today, 1))) > 0;
     return {
       ...Object.fromEntries(KINDS.map((kind) => [kind, countsOf((row) => row.kind === kind)])),
+      today,
       total,
       newToday: Math.min(total.cards - total.studied, await readNewCardsLeft(sql, today)),
       nextDue: hasNewTomorrow ? addDays(today, 1) : nextDue,
@@ -62,6 +65,16 @@ export const loadMastery = ({ progress }, today) =>
       days: calendar(await readDays(sql, today, CALENDAR_DAYS), today),
     };
   });
+
+/** The themes, each with how many phrases it has and how many of them are learned. */
+export async function loadThemeFigures(store) {
+  const [themes, learned] = await Promise.all([loadThemes(store), loadLearnedIds(store, 'phrase')]);
+  return themes.map(({ phraseIds, ...theme }) => ({
+    ...theme,
+    count: phraseIds.length,
+    learned: phraseIds.filter((id) => learned.has(id)).length,
+  }));
+}
 
 export const isActiveDay = ({ progress }, today) =>
   progress.read(async (sql) => (await readDays(sql, today, 1)).length > 0);

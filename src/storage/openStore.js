@@ -15,8 +15,9 @@ export async function openStore(files) {
   try {
     progress = queued(await files.open(PROGRESS_FILE));
     await migrate(progress);
-    const { contentVersion } = await loadSettings({ progress });
-    return { progress, content: await openContent(files, progress, contentVersion) };
+    const settingsAtStart = await loadSettings({ progress });
+    const content = await openContent(files, progress, settingsAtStart.contentVersion);
+    return { progress, content, settingsAtStart };
   } catch (error) {
     await progress?.close();
     throw StorageError.from(error, 'read');

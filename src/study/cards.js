@@ -25,5 +25,4 @@ export const itemCards = (kind, items) =>
 export const countCards = (cards) => ({
   added: cards.length,
   studied: cards.filter(({ state }) => state !== 'new').length,
-  learned: cards.filter(({ state }) => state === 'review').length,
 });

@@ -3,7 +3,7 @@ import { dayNumber } from './days.js';
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Home's one line on what to do now. */
-export function outlook({ total, newToday, nextDue }, today) {
+export function outlook({ today, total, newToday, nextDue }) {
   if (total.cards === 0) return 'Nothing due yet. Start with Verbs, Phrases or Words.';
   const ready = total.due + newToday;
   if (ready > 0) return `${plural(ready, 'card')} ready to review.`;

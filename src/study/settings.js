@@ -1,5 +1,4 @@
 // The settings table's constraints refuse anything outside these.
-export const THEMES = ['system', 'light', 'dark'];
 export const NEW_PER_DAY = { min: 0, max: 50, step: 1 };
 export const SPEECH_RATE = { min: 0.5, max: 1, step: 0.1 };
 

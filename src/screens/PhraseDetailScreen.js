@@ -1,0 +1,5 @@
+import PhraseDetail from '../components/PhraseDetail.js';
+
+export default function PhraseDetailScreen({ route }) {
+  return <PhraseDetail phrase={route.params.phrase} />;
+}
