@@ -25,6 +25,8 @@ const header = ({ navigation, route, options, back }) => (
 );
 const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 const titleFromParams = ({ route }) => ({ title: route.params.title });
+// Review draws its own header, and the stack must not dismiss the keyboard that it opens.
+const REVIEW_OPTIONS = { headerShown: false, keyboardHandlingEnabled: false };
 
 export default function Navigator() {
   const { colors, isDark } = useTheme();
@@ -60,7 +62,7 @@ export default function Navigator() {
           <Stack.Screen name="Starred" component={StarredScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
-        <Stack.Screen name="Review" component={ReviewScreen} options={{ headerShown: false }} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={REVIEW_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -76,8 +76,8 @@ function nameRegularEnding({ verb, tense, person }, answer) {
 
 /** Says what went wrong in a wrong answer, or null when it cannot tell. */
 export const nameMistake = (prompt, answer) =>
-  nameOtherCell(prompt, answer) ??
   nameClitic(prompt, answer) ??
+  nameOtherCell(prompt, answer) ??
   nameAuxiliary(prompt, answer) ??
   nameAgreement(prompt, answer) ??
   nameRegularEnding(prompt, answer) ??

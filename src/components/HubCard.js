@@ -5,7 +5,7 @@ import Chip from './Chip.js';
 import Touchable from './Touchable.js';
 
 /** A navy card with a title and two figures. */
-export default function HubCard({ title, figures, isFeatured, style, onPress }) {
+export default function HubCard({ title, figures, isFeatured, isTile, style, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -13,7 +13,12 @@ export default function HubCard({ title, figures, isFeatured, style, onPress }) 
       onPress={onPress}
       style={[styles.card, isFeatured && styles.featured, style]}
     >
-      <AppText variant="title" tone="onFill" centered style={styles.title}>
+      <AppText
+        variant="title"
+        tone="onFill"
+        centered
+        style={[styles.title, isTile && styles.tileTitle]}
+      >
         {title}
       </AppText>
       <View style={styles.figures}>
@@ -37,5 +42,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   featured: { backgroundColor: colors.teal },
   title: { fontSize: 16, marginVertical: 3, textTransform: 'uppercase' },
+  tileTitle: { fontSize: 14 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 5 },
 }));

@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
 export const StoreContext = createContext();
 /** `{ settings, changeSetting(name, value) }` */
 export const SettingsContext = createContext();
-/** `showToast(message)` */
+/** `showToast(message)`, where null takes the toast away. */
 export const ToastContext = createContext();
 /** `{ hasVoice, say(text) }`, where hasVoice is undefined until the voices are known. */
 export const SpeechContext = createContext();

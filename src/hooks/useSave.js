@@ -1,4 +1,4 @@
-import { useCallback, useContext } from 'react';
+import { useCallback, useContext, useRef } from 'react';
 import { StorageError } from '../storage/StorageError.js';
 import { StoreContext, useToast } from './contexts.js';
 
@@ -9,13 +9,17 @@ import { StoreContext, useToast } from './contexts.js';
 export function useSave() {
   const { store, listeners } = useContext(StoreContext);
   const showToast = useToast();
+  const hasFailed = useRef(false);
   return useCallback(
     async (write) => {
       try {
         const value = await write(store, new Date());
+        if (hasFailed.current) showToast(null);
+        hasFailed.current = false;
         listeners.forEach((refresh) => refresh());
         return { value };
       } catch (error) {
+        hasFailed.current = true;
         showToast(StorageError.from(error, 'save').message);
         return null;
       }

@@ -8,7 +8,7 @@ const TOAST_MS = 6000;
 export default function ToastProvider({ children }) {
   // An object, so that the same message twice restarts the timer.
   const [toast, setToast] = useState(null);
-  const showToast = useCallback((message) => setToast({ message }), []);
+  const showToast = useCallback((message) => setToast(message && { message }), []);
 
   useEffect(() => {
     if (!toast) return undefined;

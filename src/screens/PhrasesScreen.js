@@ -5,7 +5,7 @@ import { useQuery } from '../hooks/useQuery.js';
 import { loadThemeFigures } from '../storage/figures.js';
 
 // Wide enough for the longest word of a theme's name.
-const TILE_WIDTH = 175;
+const TILE_WIDTH = 160;
 
 export default function PhrasesScreen({ navigation }) {
   const themes = useQuery(loadThemeFigures);
@@ -17,7 +17,8 @@ export default function PhrasesScreen({ navigation }) {
           <HubCard
             key={id}
             title={name}
-            figures={[`${count} phrases`, `${learned} learned`]}
+            figures={[`${count} items`, `${learned} learned`]}
+            isTile
             style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
             onPress={() => navigation.navigate('Theme', { themeId: id, title: name })}
           />

@@ -5,14 +5,16 @@ import PinnedButton from '../components/PinnedButton.js';
 import TenseTable from '../components/verbs/TenseTable.js';
 import VerbHeader from '../components/verbs/VerbHeader.js';
 import VoiceHint from '../components/VoiceHint.js';
-import { MOODS, TENSES } from '../conjugation/tenses.js';
+import { MOODS, tenseById, TENSES } from '../conjugation/tenses.js';
 import { useQuery } from '../hooks/useQuery.js';
 import { loadCards } from '../storage/cards.js';
+import { verbCards } from '../study/cards.js';
 
 const TINTS = ['bandA', 'bandB', 'bandC'];
 
 export default function VerbDetailScreen({ navigation, route }) {
-  const { verb, tense: openAt } = route.params;
+  const { verb, tense: filter, openAt } = route.params;
+  const practised = filter && verbCards(verb, filter).length > 0 ? filter : undefined;
   const stored = useQuery(useCallback((store) => loadCards(store, 'verb', [verb.id]), [verb]));
   // What is in view comes first, and the other tables in a render that a tap can interrupt.
   const count = useDeferredValue(TENSES.length, TENSES.findIndex(({ id }) => id === openAt) + 3);
@@ -44,9 +46,9 @@ export default function VerbDetailScreen({ navigation, route }) {
         ))}
       </Page>
       <PinnedButton
-        title="Practice now"
+        title={practised ? `Practice now: ${tenseById(practised).name}` : 'Practice now'}
         onPress={() =>
-          navigation.navigate('Review', { practice: { verbId: verb.id, tense: openAt } })
+          navigation.navigate('Review', { practice: { verbId: verb.id, tense: practised } })
         }
       />
     </>

@@ -13,10 +13,7 @@ export default function VerbsScreen({ navigation, route }) {
   const [query, setQuery] = useState('');
   const [tense, setTense] = useState(route.params?.tense);
   const search = useVerbSearch(query);
-  const open = useCallback(
-    (verb, openAt) => navigation.navigate('VerbDetail', { verb, tense: openAt }),
-    [navigation],
-  );
+  const open = useCallback((params) => navigation.navigate('VerbDetail', params), [navigation]);
 
   return (
     <>

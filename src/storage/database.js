@@ -70,7 +70,8 @@ export function queued(connection) {
   return {
     read: (work) => enqueue('read', work),
     write: (work) => enqueue('save', () => transact(work)),
-    close: () => tail.then(() => connection.closeAsync()),
+    // A file is closed because of a fault, which a second one must not hide.
+    close: () => tail.then(() => connection.closeAsync()).catch(ignore),
   };
 }
 

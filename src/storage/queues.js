@@ -78,9 +78,9 @@ async function readScope(store, { starred, verbId, tense }) {
 
   const verb = await loadItem(store, 'verb', verbId);
   const ofVerb = "kind = 'verb' AND itemId = ?";
-  const inTense = tense ? verbCards(verb, tense) : [];
-  if (inTense.length > 0) {
-    return { where: `${ofVerb} AND tense = ?`, params: [verbId, tense], needed: inTense };
+  if (tense) {
+    const needed = verbCards(verb, tense);
+    return { where: `${ofVerb} AND tense = ?`, params: [verbId, tense], needed };
   }
   return { where: ofVerb, params: [verbId], needed: await firstCardsOf(store, [verb]) };
 }

@@ -8,7 +8,12 @@ import sirv from 'sirv';
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
 
-const QUIET = ['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'];
+const QUIET = [
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
 
 function findChromium() {
   const onPath = process.env.PATH.split(delimiter).map((folder) => join(folder, 'chromium'));
@@ -21,7 +26,9 @@ function findChromium() {
 export async function serve(folder) {
   const files = sirv(folder, { etag: true });
   const server = createServer((request, response) =>
-    request.url === '/blank' ? response.setHeader('content-type', 'text/html').end() : files(request, response),
+    request.url === '/blank'
+      ? response.setHeader('content-type', 'text/html').end()
+      : files(request, response),
   );
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return { origin: `http://127.0.0.1:${server.address().port}`, close: () => server.close() };
@@ -32,36 +39,12 @@ export function newProfile() {
   const folder = mkdtempSync(join(tmpdir(), 'italian-profile-'));
   return {
     launch: (options) =>
-      chromium.launchPersistentContext(folder, { executablePath: findChromium(), args: QUIET, viewport: PHONE, ...options }),
+      chromium.launchPersistentContext(folder, {
+        executablePath: findChromium(),
+        args: QUIET,
+        viewport: PHONE,
+        ...options,
+      }),
     remove: () => rmSync(folder, { recursive: true, force: true, maxRetries: 5 }),
   };
-}
-
-/**
- * Returns the bytes of the browser's progress database, after replacing them if given any.
- * expo-sqlite keeps each database in a randomly named file, after a header that holds its name.
- */
-export async function progressBytes(page, origin, replacement) {
-  await page.goto(`${origin}/blank`);
-  const base64 = await page.evaluate(async (next) => {
-    const HEADER = 4096;
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const handle of folder.values()) {
-      const header = await (await handle.getFile()).slice(0, HEADER).arrayBuffer();
-      if (!new TextDecoder().decode(header).includes('progress.db\0')) continue;
-      if (next !== undefined) {
-        // The app's worker lets go of its files a moment after the page is left.
-        let writer;
-        for (let tries = 0; !writer && tries < 100; tries += 1) {
-          writer = await handle.createWritable().catch(() => new Promise((wake) => setTimeout(wake, 50)));
-        }
-        await writer.write(new Blob([header, Uint8Array.fromBase64(next)]));
-        await writer.close();
-        return next;
-      }
-      return new Uint8Array(await (await handle.getFile()).slice(HEADER).arrayBuffer()).toBase64();
-    }
-    throw new Error('There is no progress database');
-  }, replacement && Buffer.from(replacement).toString('base64'));
-  return Buffer.from(base64, 'base64');
 }

@@ -1,7 +1,8 @@
 import { expect, test as base } from '@playwright/test';
 import initSqlJs from 'sql.js';
 import { rowsOf } from '../support/sqlJsFiles.js';
-import { newProfile, progressBytes, serve } from './chromium.js';
+import { newProfile, serve } from './chromium.js';
+import { finishFormCache, progressBytes, seedProgress } from './progressFile.js';
 
 /** The exported app in its own browser profile. Any other origin or page error fails the test. */
 async function app({ browserOptions }, run) {
@@ -35,10 +36,10 @@ async function app({ browserOptions }, run) {
     text: (text) => self.page.getByText(text, { exact: true }).filter({ visible: true }),
     figure: (label) => self.page.getByRole('group', { name: label, exact: true }),
     field: () => self.page.getByRole('textbox', { name: 'Your answer' }),
-    /** The drill's prompt, as [infinitive, tense, pronoun]. */
-    async prompt() {
-      const label = await self.page.getByRole('group', { name: / · / }).getAttribute('aria-label');
-      return label.split(' · ');
+    /** Waits for an unanswered drill card with this pronoun. */
+    async asked(pronoun) {
+      await expect(self.figure(new RegExp(` · ${pronoun}$`))).toBeVisible();
+      await expect(self.button('Check')).toBeVisible();
     },
     async type(text) {
       await self.field().fill(text);
@@ -49,11 +50,13 @@ async function app({ browserOptions }, run) {
       await self.page.getByRole('searchbox').fill(infinitive);
       await self.tap(new RegExp(`^${infinitive} `));
     },
-    /** These two leave the app, so that its files are at rest. */
-    bytes: (replacement) => progressBytes(self.page, origin, replacement),
-    async query(source) {
-      const { Database } = await initSqlJs();
-      return rowsOf(new Database(await self.bytes()), source);
+    bytes: () => progressBytes(self.page, origin),
+    /** These two leave the app. */
+    seed: (bytes) => seedProgress(self.page, origin, bytes),
+    async stored() {
+      await finishFormCache(self.page, origin);
+      const db = new (await initSqlJs()).Database(await self.bytes());
+      return (source) => rowsOf(db, source);
     },
   };
 

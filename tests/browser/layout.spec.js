@@ -38,7 +38,8 @@ function findFaults() {
 
   const channels = (colour) => colour.match(/[\d.]+/g).map(Number);
   const linear = (value) => (value <= 10 ? value / 3294.6 : ((value / 255 + 0.055) / 1.055) ** 2.4);
-  const luminance = ([r, g, b]) => 0.05 + 0.2126 * linear(r) + 0.7152 * linear(g) + 0.0722 * linear(b);
+  const luminance = ([r, g, b]) =>
+    0.05 + 0.2126 * linear(r) + 0.7152 * linear(g) + 0.0722 * linear(b);
   const backgroundOf = (node) => {
     const colour = channels(getComputedStyle(node).backgroundColor);
     return colour[3] === 0 ? backgroundOf(node.parentElement) : colour;
@@ -46,8 +47,10 @@ function findFaults() {
 
   for (const text of all('[dir=auto]:not(input)')) {
     const box = text.getBoundingClientRect();
-    const isOutside = (box.left < 0 || box.right > innerWidth + 1) && !text.closest('[role=radiogroup]');
-    if (isOutside || text.scrollWidth > text.clientWidth + 1) faults.push(`clipped: ${text.textContent}`);
+    const isOutside =
+      (box.left < 0 || box.right > innerWidth + 1) && !text.closest('[role=radiogroup]');
+    if (isOutside || text.scrollWidth > text.clientWidth + 1)
+      faults.push(`clipped: ${text.textContent}`);
     const pair = [channels(getComputedStyle(text).color), backgroundOf(text)].map(luminance);
     if (Math.max(...pair) / Math.min(...pair) < 4.5) faults.push(`faint: ${text.textContent}`);
   }
@@ -61,7 +64,10 @@ for (const [name, browserOptions] of Object.entries(SETUPS)) {
     test('every screen is whole, readable and tappable', async ({ app }) => {
       await tour(app, async (screen) => {
         if (name === 'double-text') await app.page.evaluate(doubleText);
-        await app.page.screenshot({ path: `test-results/screens/${name}/${screen}.png`, animations: 'disabled' });
+        await app.page.screenshot({
+          path: `test-results/screens/${name}/${screen}.png`,
+          animations: 'disabled',
+        });
         expect.soft(await app.page.evaluate(findFaults), screen).toEqual([]);
       });
     });

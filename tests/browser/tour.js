@@ -21,7 +21,7 @@ export async function tour(app, stop) {
   await app.tap('Star venire');
   await at('verb-detail', app.button('Unstar venire'));
 
-  await app.tap('Practice now');
+  await app.tap('Practice now: passato remoto');
   await at('drill', app.field());
   await app.type('venii');
   await at('drill-wrong', app.text('Wrong'));

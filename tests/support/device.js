@@ -22,3 +22,10 @@ const LEARNER_TABLES = ['settings', 'cards', 'review_logs', 'day_activity', 'sta
 /** All that a learner has stored. */
 export const dump = (files) =>
   Object.fromEntries(LEARNER_TABLES.map((table) => [table, files.query(`SELECT * FROM ${table}`)]));
+
+/** Closes the app, if it is open, and opens it again. */
+export async function restart(files, store) {
+  await store?.progress.close();
+  await store?.content.close();
+  return openStore(files);
+}

@@ -25,7 +25,8 @@ function connect(db, beforeStatement) {
 
 export function rowsOf(db, source, params = []) {
   const [result] = db.exec(source, params);
-  const toRow = (values) => Object.fromEntries(result.columns.map((name, at) => [name, values[at]]));
+  const toRow = (values) =>
+    Object.fromEntries(result.columns.map((name, at) => [name, values[at]]));
   return result?.values.map(toRow) ?? [];
 }
 

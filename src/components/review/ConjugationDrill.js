@@ -42,7 +42,7 @@ export default function ConjugationDrill(props) {
           submitBehavior="submit"
           blurOnSubmit={false}
           enterKeyHint="go"
-          style={styles.field}
+          style={[styles.field, typed !== '' && styles.typed]}
           onChangeText={(text) => {
             setSelection(undefined);
             type(text);
@@ -73,7 +73,8 @@ export default function ConjugationDrill(props) {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: 10 },
-  field: { flex: 1, fontSize: 20, fontWeight: 'bold', textAlign: 'center' },
+  field: { flex: 1, fontSize: 20, textAlign: 'center' },
+  typed: { fontWeight: 'bold' },
   submit: { minWidth: 90 },
   giveUp: { flexGrow: 4 },
 });

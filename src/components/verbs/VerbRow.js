@@ -14,7 +14,7 @@ const previewOf = (verb, tense) =>
 /** `cell` is the conjugated form that a search found, and `tense` the filter's. */
 function VerbRow({ verb, cell, tense, onOpen }) {
   return (
-    <Row onPress={() => onOpen(verb, tense ?? cell?.tense)}>
+    <Row onPress={() => onOpen({ verb, tense, openAt: tense ?? cell?.tense })}>
       <View style={styles.top}>
         <AppText variant="strong" italian>
           {verb.infinitive}
