@@ -29,7 +29,7 @@ export const MIGRATIONS = [
     updatedAt TEXT NOT NULL
   ) STRICT;
   CREATE UNIQUE INDEX cards_by_item ON cards (kind, itemId, ifnull(tense, ''), ifnull(person, -1));
-  CREATE INDEX cards_by_tense ON cards (tense) WHERE tense IS NOT NULL;
+  CREATE INDEX cards_by_tense ON cards (tense, updatedAt) WHERE tense IS NOT NULL;
   CREATE INDEX cards_by_due ON cards (due, kind, tense, itemId, person) WHERE state <> 'new';
   CREATE INDEX cards_unseen ON cards (kind) WHERE state = 'new';
 

@@ -21,8 +21,8 @@ const readUnseen = (sql, { where, params }, limit) =>
   sql.all(
     KINDS.map(
       (kind) => `SELECT * FROM (
-        SELECT ${CARD} FROM cards WHERE kind = '${kind}' AND state = 'new' AND ${where}
-        ORDER BY id LIMIT ?
+        SELECT ${CARD} FROM cards INDEXED BY cards_unseen
+        WHERE kind = '${kind}' AND state = 'new' AND ${where} ORDER BY id LIMIT ?
       )`,
     ).join(' UNION ALL '),
     ...KINDS.flatMap(() => [...params, limit]),
@@ -38,16 +38,17 @@ const loadDailyQueue = ({ progress }, today) =>
 
 const loadRound = ({ progress }, filter, today) =>
   progress.read(async (sql) => {
-    const seen = (condition, order) =>
+    const seen = (source, condition, order) =>
       sql.all(
-        `SELECT ${CARD} FROM cards WHERE ${filter.where} AND state <> 'new' AND ${condition}
+        `SELECT ${CARD} FROM ${source} WHERE ${filter.where} AND state <> 'new' AND ${condition}
          ORDER BY ${order} LIMIT ?`,
         ...[...filter.params, today, ROUND_SIZE],
       );
-    const due = await seen('due <= ?', 'due');
+    const due = await seen('cards INDEXED BY cards_by_due', 'due <= ?', 'due');
     const unseen = await readUnseen(sql, filter, ROUND_SIZE);
     // The longest unanswered first, so that round after round goes through them all.
-    const early = due.length + unseen.length < ROUND_SIZE ? await seen('due > ?', 'updatedAt') : [];
+    const early =
+      due.length + unseen.length < ROUND_SIZE ? await seen('cards', 'due > ?', 'updatedAt') : [];
     return practiceRound({ due, unseen, early }, today);
   });
 

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkAnswer } from '../../src/answers/checkAnswer.js';
 import { explainAnswer } from '../../src/answers/explainAnswer.js';
 import { isBlank } from '../../src/answers/normalise.js';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from './fixture.js';
 
 /** Runs in the page: answers cards as fast as it can, and reports each result that it sees. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DRILLED_TENSES } from '../../src/conjugation/tenses.js';
 import { saveAnswer } from '../../src/storage/answers.js';
 import { resetProgress } from '../../src/storage/cards.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dailyQueue, practiceRound } from '../../src/study/queue.js';
 import { afterGrade, currentCard, scoreOf, startSession } from '../../src/study/session.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { scheduleAnswer, sm2 } from '../../src/study/sm2.js';
 import { daysAfter, exactSm2 } from '../support/exactSm2.js';
 

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 /** SM-2 as published, in exact fractions, sharing no code with the app. */
 export function exactSm2({ ef, reps, interval }, q) {
