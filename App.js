@@ -1,4 +1,3 @@
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -12,24 +11,25 @@ import SpeechProvider from './src/providers/SpeechProvider.js';
 import StoreProvider from './src/providers/StoreProvider.js';
 import ThemeProvider from './src/providers/ThemeProvider.js';
 import ToastProvider from './src/providers/ToastProvider.js';
-import { HEADING_FONT } from './src/theme/theme.js';
+import { FONTS } from './src/theme/fonts.js';
 
 // The navy splash stays until the stored theme is known.
 preventAutoHideAsync();
 
-export default function App() {
-  const [hasFont, fontError] = useFonts({ [HEADING_FONT]: Montserrat_700Bold });
+/** `opening` is the promise of `openStore`. */
+export default function App({ opening }) {
+  const [hasFonts, fontError] = useFonts(FONTS);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {/* The header is blue in both themes. */}
       <StatusBar style="light" />
       <ErrorBoundary FallbackComponent={Recovery}>
         <ToastProvider>
-          <StoreProvider>
+          <StoreProvider opening={opening}>
             <SettingsProvider>
               <ThemeProvider>
                 <SpeechProvider>
-                  <ReminderProvider>{(hasFont || fontError) && <Navigator />}</ReminderProvider>
+                  <ReminderProvider>{(hasFonts || fontError) && <Navigator />}</ReminderProvider>
                 </SpeechProvider>
               </ThemeProvider>
             </SettingsProvider>

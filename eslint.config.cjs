@@ -32,8 +32,8 @@ module.exports = [
     rules: {
       'no-console': 'error',
       'import/no-restricted-paths': ['error', { zones }],
-      // The content build writes these.
-      'import/no-unresolved': ['error', { ignore: ['assets/content\\.'] }],
+      // The build writes these.
+      'import/no-unresolved': ['error', { ignore: ['assets/(content|fonts)'] }],
     },
   },
   {

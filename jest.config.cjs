@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 module.exports = {
-  globalSetup: './tests/support/buildContent.cjs',
+  globalSetup: './scripts/buildAssets.cjs',
   testTimeout: 180_000,
   projects: [
     {

@@ -1,11 +1,14 @@
-const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
+const buildAssets = require('./scripts/buildAssets.cjs');
 
-// Every way of bundling passes through here, so nobody has to build the content by hand.
-execFileSync(process.execPath, ['scripts/buildContent.js'], { cwd: __dirname, stdio: 'inherit' });
+buildAssets();
 
 const config = getDefaultConfig(__dirname);
 // SQLite in the browser
 config.resolver.assetExts.push('wasm');
+// A module is evaluated when it is first used, so Home does not wait for the other screens' code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -1,5 +1,6 @@
-import { Text } from 'react-native';
-import { HEADING_FONT, themedStyles } from '../theme/theme.js';
+import { StyleSheet, Text } from 'react-native';
+import { HEADING_FONT } from '../theme/fonts.js';
+import { useTheme } from '../theme/theme.js';
 
 const ITALIAN = { lang: 'it', accessibilityLanguage: 'it-IT' };
 
@@ -12,18 +13,17 @@ export default function AppText({
   style,
   ...props
 }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Text
       {...(italian && ITALIAN)}
       {...props}
-      style={[styles[variant], styles[tone], centered && styles.centered, style]}
+      style={[styles[variant], { color: colors[tone] }, centered && styles.centered, style]}
     />
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  ...Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+const styles = StyleSheet.create({
   tag: { fontSize: 12, fontWeight: 'bold', textTransform: 'uppercase' },
   small: { fontSize: 14 },
   label: { fontSize: 14, fontWeight: 'bold', textTransform: 'uppercase' },
@@ -34,4 +34,4 @@ const useStyles = themedStyles(({ colors }) => ({
   title: { fontSize: 18, fontFamily: HEADING_FONT },
   banner: { fontSize: 24, fontFamily: HEADING_FONT },
   centered: { textAlign: 'center' },
-}));
+});

@@ -1,22 +1,17 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { databaseFiles } from '../device/databaseFiles.js';
 import { StoreContext } from '../hooks/contexts.js';
 import { fillFormCache } from '../storage/formCache.js';
-import { openStore } from '../storage/openStore.js';
 
 const FORM_CACHE_DELAY_MS = 1500;
 
-export default function StoreProvider({ children }) {
+export default function StoreProvider({ opening, children }) {
   const { showBoundary } = useErrorBoundary();
   const [value, setValue] = useState();
 
   useEffect(() => {
-    openStore(databaseFiles).then(
-      (store) => setValue({ store, listeners: new Set() }),
-      showBoundary,
-    );
-  }, [showBoundary]);
+    opening.then((store) => setValue({ store, listeners: new Set() }), showBoundary);
+  }, [opening, showBoundary]);
 
   useEffect(() => {
     if (!value) return undefined;

@@ -6,6 +6,14 @@ import { StorageError } from './StorageError.js';
 
 export const PROGRESS_FILE = 'progress.db';
 
+function onFirstUse(open) {
+  let opening;
+  return {
+    read: async (work) => (await (opening ??= open())).read(work),
+    close: async () => (await opening)?.close(),
+  };
+}
+
 /**
  * Opens the two databases, one after the other, since parallel first opens can fail.
  * `files` opens and removes database files, and carries the bundled content.
@@ -16,7 +24,11 @@ export async function openStore(files) {
     progress = queued(await files.open(PROGRESS_FILE));
     await migrate(progress);
     const settingsAtStart = await loadSettings({ progress });
-    const content = await openContent(files, progress, settingsAtStart.contentVersion);
+    const { contentVersion } = settingsAtStart;
+    const open = () => openContent(files, progress, contentVersion);
+    // Home shows no content, so it waits only for an update, which can change its counts.
+    const isUpdate = files.bundledContent.manifest.contentVersion > contentVersion;
+    const content = isUpdate ? await open() : onFirstUse(open);
     return { progress, content, settingsAtStart };
   } catch (error) {
     await progress?.close();

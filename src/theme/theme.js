@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES } from './palettes.js';
 
-export const HEADING_FONT = 'MontserratBold';
 /** The least width and height of a control. */
 export const TOUCH = 48;
 /** From this window width, lists show their detail beside them. */

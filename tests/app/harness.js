@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '../../App.js';
-import { databaseFiles } from '../../src/device/databaseFiles.js';
 import { openStore } from '../../src/storage/openStore.js';
 import { freshFiles } from '../support/device.js';
 import { standIn as reminder } from '../support/reminderStandIn.js';
@@ -9,7 +8,6 @@ import { standIn as speech } from '../support/speechStandIn.js';
 import { NOW } from '../support/study.js';
 
 // The whole app, on real SQLite, with stand-ins for the voice and the reminder.
-jest.mock('../../src/device/databaseFiles.js', () => ({ databaseFiles: {} }));
 jest.mock('../../src/device/speech.js', () => require('../support/speechStandIn.js'));
 jest.mock('../../src/device/reminder.js', () => require('../support/reminderStandIn.js'));
 jest.mock(
@@ -28,7 +26,6 @@ const appStateListeners = new Set();
 beforeEach(async () => {
   device.files = await freshFiles();
   device.store = await openStore(device.files);
-  Object.assign(databaseFiles, device.files);
   reminder.reset();
   speech.reset();
   AppState.addEventListener = (_, listener) => {
@@ -47,7 +44,7 @@ export async function wait(milliseconds = 0) {
 }
 
 export async function launch() {
-  render(<App />);
+  render(<App opening={openStore(device.files)} />);
   await wait();
 }
 

@@ -89,6 +89,7 @@ test('a damaged copy is replaced from the bundle, and with none whole the app sa
 
   files.put('content-1.db');
   files.bundle({ ...one, bytes: new Uint8Array() });
-  await expect(restart(files, store)).rejects.toThrow('Your progress is safe');
+  store = await restart(files, store);
+  await expect(gloss()).rejects.toThrow('Your progress is safe');
   expect(dump(files)).toEqual(before);
 });

@@ -1,10 +1,9 @@
-import { Switch, View } from 'react-native';
-import { themedStyles, useTheme } from '../../theme/theme.js';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../../theme/theme.js';
 import Touchable from '../Touchable.js';
 
 /** The platform's switch is too small to hit, so a full-size target carries it. */
 export default function Toggle({ label, isOn, onChange }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable role="switch" label={label} aria-checked={isOn} onPress={() => onChange(!isOn)}>
@@ -20,6 +19,6 @@ export default function Toggle({ label, isOn, onChange }) {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
-}));
+});

@@ -1,4 +1,0 @@
-const { execFileSync } = require('node:child_process');
-
-module.exports = () =>
-  execFileSync(process.execPath, ['scripts/buildContent.js'], { stdio: 'inherit' });
