@@ -6,7 +6,8 @@ export function required(row, column) {
 }
 
 export function oneOf(value, column, allowed) {
-  if (allowed.includes(value)) return value;
+  // A spreadsheet may capitalise a cell.
+  if (allowed.includes(value.toLowerCase())) return value.toLowerCase();
   const choices = allowed.map((choice) => choice || 'empty').join(', ');
   throw new Error(`${column} is "${value}", but must be one of: ${choices}`);
 }

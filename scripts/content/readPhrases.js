@@ -21,7 +21,7 @@ export function readPhrases(file, themes) {
     const italian = required(row, 'italian');
     if (/[/()[\]_]/.test(italian))
       throw new Error('italian is read aloud, so it has no / ( ) [ ] _');
-    const isIdiom = oneOf(row.isIdiom.toLowerCase(), 'isIdiom', ['yes', '']) === 'yes';
+    const isIdiom = oneOf(row.isIdiom, 'isIdiom', ['yes', '']) === 'yes';
     if (isIdiom && !row.literal) throw new Error('an idiom needs a literal gloss');
     if (!isIdiom && (row.literal || theme.name === IDIOMS)) {
       throw new Error(`isIdiom must be "yes" with a literal gloss, and in ${IDIOMS}`);

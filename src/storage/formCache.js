@@ -13,10 +13,11 @@ const rowsOf = (verb) =>
   );
 
 async function fill(store) {
+  // The verbs come first: opening the content can replace it, which clears the cache.
+  const verbs = await loadVerbs(store);
   const last = await store.progress.read((sql) =>
     sql.one('SELECT verbId FROM conjugation_forms ORDER BY id DESC LIMIT 1'),
   );
-  const verbs = await loadVerbs(store);
   const resumeAt = verbs.findIndex(({ id }) => id === last?.verbId) + 1;
   for (let start = resumeAt; start < verbs.length; start += VERBS_PER_WRITE) {
     const rows = verbs.slice(start, start + VERBS_PER_WRITE).flatMap(rowsOf);

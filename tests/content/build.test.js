@@ -27,6 +27,11 @@ test('tables saved by a spreadsheet read like clean ones', () => {
   expect(readContent(folder)).toEqual(readContent());
 });
 
+test('a capitalised choice reads like a plain one', () => {
+  rewrite('verbs', (lines) => lines.join('\n').replaceAll('\tavere/essere', '\tAvere/essere'));
+  expect(readContent(folder)).toEqual(readContent());
+});
+
 test.each([
   ['verbs', '1\tzappare\tto hoe\tparlare\tavere', 'duplicate id "1"'],
   ['verbs', '9000\tessere\tto exist, be\tessere\tessere', 'duplicate infinitive "essere"'],

@@ -72,6 +72,16 @@ test.each([
   },
 );
 
+test('replacing a damaged copy leaves a whole form cache', async () => {
+  const forms = () => files.query('SELECT count(*) FROM conjugation_forms');
+  await fillFormCache(store);
+  const before = forms();
+  store = await restart(files, store);
+  files.put('content-1.db');
+  await fillFormCache(store);
+  expect(forms()).toEqual(before);
+});
+
 test('older content is ignored', async () => {
   files.bundle(two);
   store = await restart(files, store);
