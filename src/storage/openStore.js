@@ -4,7 +4,7 @@ import { migrate } from './migrate.js';
 import { loadSettings } from './settings.js';
 import { StorageError } from './StorageError.js';
 
-export const PROGRESS_FILE = 'progress.db';
+const PROGRESS_FILE = 'progress.db';
 
 function onFirstUse(open) {
   let opening;

@@ -9,7 +9,7 @@ export const TWO_PANE_WIDTH = 700;
 
 const shared = {
   column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', gap: 10 },
 };
 
 export const THEMES = {

@@ -24,6 +24,7 @@ export async function tour(app, stop) {
   await app.tap('Practice now: passato remoto');
   await at('drill', app.field());
   await app.type('venii');
+  await expect(app.button('Next')).toBeEnabled();
   await at('drill-wrong', app.text('Wrong'));
   await app.tap('Next');
   await app.type('venìsti');

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 import { openStore } from '../../src/storage/openStore.js';
 import { sqlJsFiles } from './sqlJsFiles.js';
 
-export const bundledBuild = () => ({
+const bundledBuild = () => ({
   bytes: readFileSync('assets/content.db'),
   manifest: JSON.parse(readFileSync('assets/content.json', 'utf8')),
 });
