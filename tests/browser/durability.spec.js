@@ -68,7 +68,12 @@ test('a second tab says so, and works once the first is closed', async ({ app })
   await expect(app.button('Unstar ciao')).toBeVisible();
   await first.close();
   app.page = second;
-  await app.tap('Try again', 'Starred');
+  // The closed tab lets go of its files a moment later.
+  await expect(async () => {
+    if (await app.button('Try again').isVisible()) await app.tap('Try again');
+    await expect(app.button('Starred')).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  await app.tap('Starred');
   await expect(app.button('Unstar ciao')).toBeVisible();
 });
 
