@@ -5,7 +5,7 @@ const verbLists = new WeakMap();
 /** All verbs in rank order. Read once, since search and the engine work on these records. */
 export async function loadVerbs({ content }) {
   if (!verbLists.has(content)) {
-    // One JSON value crosses to JavaScript several times faster than 965 rows.
+    // As one JSON value, so that the rows do not cross to JavaScript cell by cell.
     const { list } = await content.read((sql) =>
       sql.one(
         `SELECT json_group_array(json_object(

@@ -1,4 +1,5 @@
 import { acceptedForms } from '../conjugation/conjugate.js';
+import { loadVerbs } from './content.js';
 import { assertIntact, queued } from './database.js';
 import { StorageError } from './StorageError.js';
 
@@ -28,12 +29,12 @@ async function openChecked(files, expected) {
   }
 }
 
-async function readItems(sql) {
-  const byId = async (source) => new Map((await sql.all(source)).map((row) => [row.id, row]));
+async function itemsById(content) {
+  const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
   return {
-    verb: await byId('SELECT * FROM verbs'),
-    phrase: await byId('SELECT id FROM phrases'),
-    word: await byId('SELECT id FROM words'),
+    verb: byId(await loadVerbs({ content })),
+    phrase: byId(await content.read((sql) => sql.all('SELECT id FROM phrases'))),
+    word: byId(await content.read((sql) => sql.all('SELECT id FROM words'))),
   };
 }
 
@@ -45,7 +46,7 @@ const adopt = (progress, content, contentVersion) =>
     const stars = await sql.all('SELECT id, kind, itemId FROM stars');
     // A first start has nothing to match, and should not wait for the items.
     if (cards.length + stars.length > 0) {
-      const items = await content.read(readItems);
+      const items = await itemsById(content);
       const isOrphan = ({ kind, itemId, tense, person }) => {
         const item = items[kind].get(itemId);
         return !item || (tense && acceptedForms(item, tense, person).length === 0);
