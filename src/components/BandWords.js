@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useContent } from '../hooks/useQuery.js';
+import { useContent } from '../hooks/useContent.js';
 import { loadWords } from '../storage/content.js';
 import ItemList from './ItemList.js';
 

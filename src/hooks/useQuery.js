@@ -9,7 +9,7 @@ import { StoreContext } from './contexts.js';
  * The result of `load(store, today)`, which must keep its identity between renders. While the
  * screen is in focus, it is read again after each save, on foreground and at midnight.
  */
-export function useQuery(load, { isLive = true } = {}) {
+export function useQuery(load) {
   const { store, listeners } = useContext(StoreContext);
   const { showBoundary } = useErrorBoundary();
   const [data, setData] = useState();
@@ -20,17 +20,14 @@ export function useQuery(load, { isLive = true } = {}) {
       const refresh = () =>
         load(store, dayOf(new Date())).then((result) => isCurrent && setData(result), showBoundary);
       refresh();
-      if (isLive) listeners.add(refresh);
-      const stopWaking = isLive ? onWake(refresh) : null;
+      listeners.add(refresh);
+      const stopWaking = onWake(refresh);
       return () => {
         isCurrent = false;
         listeners.delete(refresh);
-        stopWaking?.();
+        stopWaking();
       };
-    }, [load, isLive, store, listeners, showBoundary]),
+    }, [load, store, listeners, showBoundary]),
   );
   return data;
 }
-
-/** Like `useQuery`, for content, which no save changes. */
-export const useContent = (load) => useQuery(load, { isLive: false });

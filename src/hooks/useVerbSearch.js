@@ -3,7 +3,7 @@ import { searchVerbs } from '../catalog/verbSearch.js';
 import { loadVerbs } from '../storage/content.js';
 import { fillFormCache, findForms } from '../storage/formCache.js';
 import { useStore, useToast } from './contexts.js';
-import { useContent } from './useQuery.js';
+import { useContent } from './useContent.js';
 
 /** The matches for a query. `isComplete` is false while forms may be missing from the cache. */
 export function useVerbSearch(query) {

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import ItemList from '../components/ItemList.js';
 import PhraseDetail from '../components/PhraseDetail.js';
 import TwoPanes from '../components/TwoPanes.js';
-import { useContent } from '../hooks/useQuery.js';
+import { useContent } from '../hooks/useContent.js';
 import { useTwoPanes } from '../hooks/useTwoPanes.js';
 import { loadPhrases } from '../storage/content.js';
 

@@ -4,7 +4,7 @@ import BandWords from '../components/BandWords.js';
 import List from '../components/List.js';
 import Row from '../components/Row.js';
 import TwoPanes from '../components/TwoPanes.js';
-import { useContent } from '../hooks/useQuery.js';
+import { useContent } from '../hooks/useContent.js';
 import { useTwoPanes } from '../hooks/useTwoPanes.js';
 import { loadBands } from '../storage/content.js';
 
