@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText.js';
 import Field from '../components/Field.js';
@@ -15,6 +15,12 @@ export default function VerbsScreen({ navigation, route }) {
   const search = useVerbSearch(query);
   const open = useCallback((params) => navigation.navigate('VerbDetail', params), [navigation]);
 
+  // A new search starts at the top. Remounting the list for that would lose a tap under way.
+  const list = useRef();
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search?.query]);
+
   return (
     <>
       <View style={styles.controls}>
@@ -29,8 +35,7 @@ export default function VerbsScreen({ navigation, route }) {
       </View>
       {search && (
         <List
-          // A new search starts at the top.
-          key={search.query}
+          ref={list}
           data={search.matches}
           keyExtractor={({ verb }) => verb.infinitive}
           renderItem={({ item }) => (

@@ -47,7 +47,10 @@ async function app({ browserOptions }, run) {
     },
     async openVerb(infinitive) {
       await self.tap(/^Verbs,/);
+      // The rows move when the results come, which is when avere leaves the list.
+      await expect(self.button(/^avere /)).toBeVisible();
       await self.page.getByRole('searchbox').fill(infinitive);
+      await expect(self.button(/^avere /)).toBeHidden();
       await self.tap(new RegExp(`^${infinitive} `));
     },
     bytes: () => progressBytes(self.page, origin),

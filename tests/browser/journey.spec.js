@@ -91,6 +91,16 @@ test('one review mixes verbs, phrases and words, and they fall due the next day'
   await expect(app.figure(/^Phrases due: [45]$/)).toBeVisible();
 });
 
+test('a new search starts at the top of the list', async ({ app }) => {
+  await app.open();
+  await app.tap(/^Verbs,/);
+  await app.button(/^essere /).hover();
+  await app.page.mouse.wheel(0, 600);
+  await expect(app.button(/^essere /)).not.toBeInViewport();
+  await app.page.getByRole('searchbox').fill('to');
+  await expect(app.button(/^tornare /)).toBeInViewport();
+});
+
 test('an accent key types at the caret', async ({ app }) => {
   await app.open();
   await app.openVerb('essere');
